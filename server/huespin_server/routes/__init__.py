@@ -1,0 +1,1 @@
+"""HTTP handlers: they parse the request, call a service and build the response."""

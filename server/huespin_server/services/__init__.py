@@ -1,0 +1,1 @@
+"""Market rules and database queries, independent of HTTP."""

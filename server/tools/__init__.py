@@ -1,0 +1,1 @@
+"""Tooling for tests, benchmarks and development. The server does not import it."""

@@ -1,0 +1,5 @@
+"""Entry point that the `flask` command discovers and gunicorn serves."""
+
+from huespin_server import create_app
+
+app = create_app()
