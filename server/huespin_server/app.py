@@ -7,6 +7,7 @@ from apiflask import APIFlask
 from flask_cors import CORS
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from huespin_server.body_limit import init_body_limit
 from huespin_server.config import Settings, load_settings
 from huespin_server.database import init_database
 from huespin_server.error_handlers import register_error_handlers
@@ -14,7 +15,6 @@ from huespin_server.json_provider import ApiJSONProvider
 from huespin_server.openapi import init_openapi
 from huespin_server.rate_limit import init_rate_limit
 from huespin_server.routes import health, wheels
-from huespin_server.schemas import MAX_BODY_BYTES
 
 
 def create_app(settings: Settings | None = None) -> APIFlask:
@@ -28,7 +28,6 @@ def create_app(settings: Settings | None = None) -> APIFlask:
         docs_path=None,
     )
     app.json = ApiJSONProvider(app)
-    app.config["MAX_CONTENT_LENGTH"] = MAX_BODY_BYTES
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
         app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=0
     )
@@ -36,6 +35,7 @@ def create_app(settings: Settings | None = None) -> APIFlask:
 
     init_database(app, settings)
     init_rate_limit(app, settings)
+    init_body_limit(app)
     init_openapi(app)
     register_error_handlers(app)
     app.register_blueprint(health.blueprint)

@@ -13,8 +13,9 @@ from werkzeug.exceptions import (
     RequestEntityTooLarge,
 )
 
+from huespin_server.body_limit import MAX_BODY_BYTES
 from huespin_server.errors import STATUS_BY_ERROR_CODE, ErrorCode, MarketError
-from huespin_server.schemas import MAX_BODY_BYTES, ApiError
+from huespin_server.schemas import ApiError
 
 
 def build_error_response(code: ErrorCode, message: str) -> Response:

@@ -12,7 +12,6 @@ from typing_extensions import TypedDict
 from huespin_server.errors import ErrorCode
 from huespin_server.text import is_blank, normalize_text, replace_line_breaks
 
-MAX_BODY_BYTES = 16 * 1024
 MAX_NAME_LENGTH = 40
 MAX_LABEL_LENGTH = 24
 MIN_OPTION_COUNT = 2

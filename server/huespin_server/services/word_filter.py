@@ -24,7 +24,7 @@ DIGITS = regex.compile(r"[0-9]+")
 def create_profanity_filter() -> ProfanityFilter:
     profanity_filter = ProfanityFilter()
     profanity_filter.init(["en"], options=Options(leetspeak=True, collapse_repeats=True))
-    profanity_filter.remove_words(ALLOWLIST["entries"])
+    profanity_filter.add_whitelist(ALLOWLIST["words"])
     return profanity_filter
 
 
