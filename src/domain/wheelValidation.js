@@ -1,0 +1,41 @@
+import { countCodePoints, isBlank, normalizeText } from './text';
+import { MAX_LABEL_LENGTH, MAX_NAME_LENGTH, MAX_OPTION_COUNT, MIN_OPTION_COUNT } from './wheel';
+
+export const COLOR_HEX_PATTERN = /^#[0-9A-F]{6}$/;
+
+function getTextError(input, maxLength, blankMessage) {
+  const text = normalizeText(input);
+  if (isBlank(text)) return blankMessage;
+  const length = countCodePoints(text);
+  return length > maxLength ? `Too long: ${length} of ${maxLength} characters` : null;
+}
+
+/** Returns the message to show beside the name field, or null if `name` is valid. */
+export function getNameError(name) {
+  return getTextError(name, MAX_NAME_LENGTH, 'Enter a name');
+}
+
+/** Returns the message to show beside a label field, or null if `label` is valid. */
+export function getLabelError(label) {
+  return getTextError(label, MAX_LABEL_LENGTH, 'Enter a label');
+}
+
+function isValidOption({ label, colorHex }) {
+  return getLabelError(label) === null && COLOR_HEX_PATTERN.test(colorHex.toUpperCase());
+}
+
+export function isValidWheelContent({ name, options }) {
+  return (
+    getNameError(name) === null &&
+    options.length >= MIN_OPTION_COUNT &&
+    options.length <= MAX_OPTION_COUNT &&
+    options.every(isValidOption)
+  );
+}
+
+/** Reports whether `label` occurs more than once in `allLabels`, ignoring case and outer spaces. */
+export function isDuplicateLabel(label, allLabels) {
+  const getComparisonKey = (text) => normalizeText(text).toLowerCase();
+  const key = getComparisonKey(label);
+  return !isBlank(key) && allLabels.filter((other) => getComparisonKey(other) === key).length > 1;
+}
