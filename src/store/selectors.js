@@ -1,0 +1,24 @@
+import { DEFAULT_ACCENT_HEX } from '../domain/color';
+
+export function selectWheel(state, wheelId) {
+  return state.wheels.find(({ id }) => id === wheelId);
+}
+
+export function selectCurrentWheel(state) {
+  return (
+    selectWheel(state, state.settings.currentWheelId) ??
+    state.wheels.find((wheel) => wheel.isBuiltIn)
+  );
+}
+
+export function selectIsSpinning(state) {
+  return state.spin.phase === 'spinning';
+}
+
+export function selectAccentHex({ settings }) {
+  return settings.themeSync ? settings.themeColorHex : DEFAULT_ACCENT_HEX;
+}
+
+export function selectAreEffectsOn(state) {
+  return state.settings.effects ?? !state.isReduceMotionOn;
+}
