@@ -1,0 +1,22 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import * as SplashScreen from 'expo-splash-screen';
+import { useColorScheme } from 'react-native';
+
+import { TabNavigator } from './TabNavigator';
+import { SheetHost } from '../components/sheet/SheetHost';
+
+const Stack = createNativeStackNavigator();
+
+export function RootNavigator() {
+  const isDark = useColorScheme() === 'dark';
+  return (
+    <NavigationContainer theme={isDark ? DarkTheme : DefaultTheme} onReady={SplashScreen.hide}>
+      <SheetHost>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+        </Stack.Navigator>
+      </SheetHost>
+    </NavigationContainer>
+  );
+}

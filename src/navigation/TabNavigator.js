@@ -1,0 +1,24 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { TabBar } from './TabBar';
+import { HistoryScreen } from '../screens/History';
+import { SettingsScreen } from '../screens/Settings';
+import { SpinScreen } from '../screens/Spin';
+
+const Tab = createBottomTabNavigator();
+
+const TABS = [
+  { name: 'Spin', component: SpinScreen, title: 'Spin', iconName: 'aperture' },
+  { name: 'History', component: HistoryScreen, title: 'History', iconName: 'time' },
+  { name: 'Settings', component: SettingsScreen, title: 'Settings', iconName: 'settings' },
+];
+
+export function TabNavigator() {
+  return (
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      {TABS.map(({ name, component, ...options }) => (
+        <Tab.Screen key={name} name={name} component={component} options={options} />
+      ))}
+    </Tab.Navigator>
+  );
+}

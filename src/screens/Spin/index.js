@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FlickableWheel } from './components/FlickableWheel';
+import { RevealCard } from './components/RevealCard';
+import { SpinControls } from './components/SpinControls';
+import { WheelNameButton } from './components/WheelNameButton';
+import { useSpinScreen } from './useSpinScreen';
+import { Celebration } from '../../components/effects/Celebration';
+import { Screen } from '../../components/Screen';
+import { POINTER_OVERHANG } from '../../components/wheel/SpinningWheel';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
+import { selectAreEffectsOn } from '../../store/selectors';
+import { useAppActions, useAppSelector } from '../../store/StoreContext';
+import { GUTTER, MAX_CONTENT_WIDTH } from '../../theme/tokens';
+
+/** Returns the largest wheel that fits in `area`, with its center in screen coordinates. */
+function fitWheel(area) {
+  const maxHeight = (area.height - 8) / (1 + 2 * POINTER_OVERHANG);
+  return {
+    radius: Math.floor(Math.min(area.width - 2 * GUTTER, maxHeight, MAX_CONTENT_WIDTH) / 2),
+    centerX: area.x + area.width / 2,
+    centerY: area.y + area.height / 2,
+  };
+}
+
+export function SpinScreen() {
+  const { wheel, spin, motion, spinWheel } = useSpinScreen();
+  const celebration = useAppSelector((state) => state.celebration);
+  const hasEffects = useAppSelector(selectAreEffectsOn);
+  const { endCelebration, restWheel } = useAppActions();
+  const isCompact = useIsCompactHeight();
+  const [wheelFrame, setWheelFrame] = useState(null);
+
+  function handleAreaLayout({ nativeEvent }) {
+    const frame = fitWheel(nativeEvent.layout);
+    // An inactive tab can report an empty layout, which must not unmount a spinning wheel.
+    if (frame.radius > 0) setWheelFrame(frame);
+  }
+
+  return (
+    <Screen>
+      {celebration && wheelFrame && (
+        <Celebration
+          key={celebration.id}
+          celebration={celebration}
+          {...wheelFrame}
+          onEnd={endCelebration}
+        />
+      )}
+      <WheelNameButton wheel={wheel} />
+      <View testID="wheel-area" onLayout={handleAreaLayout} style={styles.wheelArea}>
+        {wheelFrame && (
+          <FlickableWheel
+            wheel={wheel}
+            spin={spin}
+            size={2 * wheelFrame.radius}
+            motion={motion}
+            onSpin={spinWheel}
+          />
+        )}
+      </View>
+      <SpinControls
+        phase={spin.phase}
+        isLuckyColor={wheel.isBuiltIn}
+        isCompact={isCompact}
+        onSpin={spinWheel}
+      />
+      {spin.record && (
+        <RevealCard
+          record={spin.record}
+          isLuckyColor={wheel.isBuiltIn}
+          isCompact={isCompact}
+          hasEffects={hasEffects}
+          onClose={() => restWheel()}
+          onSpinAgain={spinWheel}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  wheelArea: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+});

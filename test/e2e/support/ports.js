@@ -1,0 +1,1 @@
+exports.PREVIEW_PORT = 4310;
