@@ -33,7 +33,7 @@ export function listGraphemes(text) {
 /** Returns the longest prefix of whole graphemes that has at most `maxCodePoints` code points. */
 export function truncateText(text, maxCodePoints) {
   let prefix = '';
-  for (const grapheme of listGraphemes(text)) {
+  for (const grapheme of splitGraphemes(text)) {
     if (countCodePoints(prefix + grapheme) > maxCodePoints) break;
     prefix += grapheme;
   }

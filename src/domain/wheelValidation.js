@@ -33,9 +33,12 @@ export function isValidWheelContent({ name, options }) {
   );
 }
 
-/** Reports whether `label` occurs more than once in `allLabels`, ignoring case and outer spaces. */
-export function isDuplicateLabel(label, allLabels) {
-  const getComparisonKey = (text) => normalizeText(text).toLowerCase();
-  const key = getComparisonKey(label);
-  return !isBlank(key) && allLabels.filter((other) => getComparisonKey(other) === key).length > 1;
+/** Reports whether another of `options` has the label of `option`, ignoring case. */
+export function isDuplicateLabel(option, options) {
+  const getComparisonKey = ({ label }) => normalizeText(label).toLowerCase();
+  const key = getComparisonKey(option);
+  return (
+    !isBlank(key) &&
+    options.some((other) => other.id !== option.id && getComparisonKey(other) === key)
+  );
 }

@@ -1,4 +1,5 @@
 import { DEFAULT_ACCENT_HEX } from '../domain/color';
+import { MAX_WHEEL_COUNT } from '../domain/wheel';
 
 export function selectWheel(state, wheelId) {
   return state.wheels.find(({ id }) => id === wheelId);
@@ -13,6 +14,10 @@ export function selectCurrentWheel(state) {
 
 export function selectIsSpinning(state) {
   return state.spin.phase === 'spinning';
+}
+
+export function selectIsAtWheelLimit(state) {
+  return state.wheels.length >= MAX_WHEEL_COUNT;
 }
 
 export function selectAccentHex({ settings }) {

@@ -1,11 +1,15 @@
-import { selectCurrentWheel, selectIsSpinning, selectWheel } from './selectors';
+import {
+  selectCurrentWheel,
+  selectIsAtWheelLimit,
+  selectIsSpinning,
+  selectWheel,
+} from './selectors';
 import { INITIAL_SPIN } from './spinSlice';
 import {
   appendCopySuffix,
   createBuiltInWheel,
   createWheel,
   hasSameContent,
-  MAX_WHEEL_COUNT,
   replaceWheelContent,
 } from '../domain/wheel';
 import { isValidWheelContent } from '../domain/wheelValidation';
@@ -20,7 +24,7 @@ export function createWheelsSlice({ getState, setState }, environment, builtInWh
   /** @returns {WheelResult} */
   function addWheel(content, { sourceMarketId = null } = {}) {
     const { wheels } = getState();
-    if (wheels.length >= MAX_WHEEL_COUNT) return { errorCode: 'wheelLimit' };
+    if (selectIsAtWheelLimit(getState())) return { errorCode: 'wheelLimit' };
     if (!isValidWheelContent(content)) return { errorCode: 'invalidWheel' };
     const wheel = { ...createWheel(content, environment), sourceMarketId };
     // The built-in wheel stays first. The newest follows it, so it shows without scrolling.

@@ -1,11 +1,4 @@
-import { createLoadedStore } from '../support/environment';
-
-function completeSpin(store) {
-  store.getState().startSpin();
-  const { plan } = store.getState().spin;
-  store.getState().commitSpin(plan.id);
-  return plan;
-}
+import { completeSpin, createLoadedStore } from '../support/environment';
 
 it('goes from idle through spinning and revealing to idle', async () => {
   const store = await createLoadedStore();

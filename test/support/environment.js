@@ -35,3 +35,11 @@ export async function createLoadedStore(environmentOverrides) {
   await store.getState().loadState();
   return store;
 }
+
+/** Starts and commits a spin, and returns its plan. */
+export function completeSpin(store) {
+  store.getState().startSpin();
+  const { plan } = store.getState().spin;
+  store.getState().commitSpin(plan.id);
+  return plan;
+}
