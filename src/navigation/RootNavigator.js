@@ -5,6 +5,7 @@ import { useColorScheme } from 'react-native';
 
 import { TabNavigator } from './TabNavigator';
 import { SheetHost } from '../components/sheet/SheetHost';
+import { WheelEditorScreen } from '../screens/WheelEditor';
 
 const Stack = createNativeStackNavigator();
 
@@ -15,6 +16,7 @@ export function RootNavigator() {
       <SheetHost>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="WheelEditor" component={WheelEditorScreen} />
         </Stack.Navigator>
       </SheetHost>
     </NavigationContainer>

@@ -9,17 +9,13 @@ import {
   listHistoryLabels,
   openTab,
   pressButton,
-  pressElement,
+  pressSpin,
   readStoredState,
   spinWheel,
   waitForLanding,
 } from '../support/app';
 import { changeAppState, enableReduceMotion } from '../support/system';
 import { dragWheel, getRotationDegrees } from '../support/wheel';
-
-async function pressSpin() {
-  await pressElement(screen.getByTestId('spin-button'));
-}
 
 describe('acceptance check 1: first launch', () => {
   it('shows the Lucky Color wheel with 8 segments', async () => {

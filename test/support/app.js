@@ -74,8 +74,12 @@ export async function waitForLanding() {
   await advanceTime(4100);
 }
 
-export async function spinWheel() {
+export async function pressSpin() {
   await pressElement(screen.getByTestId('spin-button'));
+}
+
+export async function spinWheel() {
+  await pressSpin();
   await waitForLanding();
 }
 
@@ -94,4 +98,13 @@ export function readStoredState(storage, documentName) {
 /** Reports a finished swipe on the row that holds `element`. The Chromium tests drag for real. */
 export function swipeRow(element) {
   fireEvent(element, 'swipeableWillOpen');
+}
+
+/** Presses twice before React can re-render, as the fastest double tap does. */
+export async function pressTwice(element) {
+  await act(async () => {
+    fireEvent.press(element);
+    fireEvent.press(element);
+  });
+  await advanceTime(0);
 }

@@ -54,7 +54,11 @@ export function Sheet({ title, footer, hasList = false, children }) {
       {hasList ? (
         children
       ) : (
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.body}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.body}
+        >
           {children}
         </ScrollView>
       )}

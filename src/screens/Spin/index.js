@@ -48,7 +48,7 @@ export function SpinScreen() {
           onEnd={endCelebration}
         />
       )}
-      <WheelNameButton wheel={wheel} />
+      <WheelNameButton wheel={wheel} isSpinning={spin.phase === 'spinning'} />
       <View testID="wheel-area" onLayout={handleAreaLayout} style={styles.wheelArea}>
         {wheelFrame && (
           <FlickableWheel

@@ -11,6 +11,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { AppText } from '../../../components/AppText';
+import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { CONFETTI_Z_INDEX } from '../../../components/effects/Celebration';
 import { Icon } from '../../../components/Icon';
@@ -18,7 +19,7 @@ import { Swatch } from '../../../components/Swatch';
 import { applyOpacity, getTextColorOn } from '../../../domain/color';
 import { countCodePoints } from '../../../domain/text';
 import { useTheme } from '../../../theme/ThemeProvider';
-import { CONTENT_COLUMN, GUTTER, LARGE_TEXT_MAX_SCALE, RADII } from '../../../theme/tokens';
+import { CONTENT_COLUMN, GUTTER, RADII } from '../../../theme/tokens';
 
 // The Effects setting has already accounted for reduce motion.
 const reduceMotion = ReduceMotion.Never;
@@ -94,11 +95,7 @@ export function RevealCard({ record, isLuckyColor, isCompact, hasEffects, onClos
             >
               {optionLabel}
             </AppText>
-            <View style={[styles.hexChip, { backgroundColor: colors.fill }]}>
-              <AppText variant="caption" isNumeric maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}>
-                {colorHex}
-              </AppText>
-            </View>
+            <Badge label={colorHex} />
           </View>
         </View>
         <View style={styles.actions}>
@@ -121,12 +118,6 @@ const styles = StyleSheet.create({
   compactCard: { gap: 10, padding: 14 },
   result: { flexDirection: 'row', alignItems: 'center', gap: 16 },
   texts: { flex: 1, gap: 3 },
-  hexChip: {
-    alignSelf: 'flex-start',
-    paddingHorizontal: 9,
-    paddingVertical: 3,
-    borderRadius: RADII.pill,
-  },
   actions: { flexDirection: 'row', gap: 10 },
   button: { flexGrow: 1, flexShrink: 1 },
 });

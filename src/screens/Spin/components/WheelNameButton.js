@@ -1,22 +1,39 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { WheelSwitcherSheet } from './WheelSwitcherSheet';
 import { AppText } from '../../../components/AppText';
 import { CONFETTI_Z_INDEX } from '../../../components/effects/Celebration';
+import { Icon } from '../../../components/Icon';
+import { useSheet } from '../../../components/sheet/SheetContext';
 import { TintedFill } from '../../../components/TintedFill';
+import { Touchable } from '../../../components/Touchable';
+import { showWheelError } from '../../../components/useWheelCommands';
 import { WheelThumbnail } from '../../../components/wheel/WheelThumbnail';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { LARGE_TEXT_MAX_SCALE, MIN_TOUCH_SIZE, RADII } from '../../../theme/tokens';
 
-export function WheelNameButton({ wheel }) {
+export function WheelNameButton({ wheel, isSpinning }) {
   const { colors } = useTheme();
+  const { openSheet } = useSheet();
+
+  function openSwitcher() {
+    if (isSpinning) showWheelError('spinning');
+    else openSheet(<WheelSwitcherSheet />);
+  }
+
   return (
-    <View style={styles.button}>
+    <Touchable
+      aria-label={`${wheel.name}, switch wheel`}
+      onPress={openSwitcher}
+      style={styles.button}
+    >
       <TintedFill color={colors.surface} style={styles.fill} />
       <WheelThumbnail options={wheel.options} size={26} />
       <AppText numberOfLines={1} maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE} style={styles.name}>
         {wheel.name}
       </AppText>
-    </View>
+      <Icon name="chevron-down" size={16} />
+    </Touchable>
   );
 }
 

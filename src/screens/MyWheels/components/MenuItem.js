@@ -1,6 +1,6 @@
-import { useTheme } from '../../theme/ThemeProvider';
-import { IconRow } from '../IconRow';
-import { Touchable } from '../Touchable';
+import { IconRow } from '../../../components/IconRow';
+import { Touchable } from '../../../components/Touchable';
+import { useTheme } from '../../../theme/ThemeProvider';
 
 export function MenuItem({ icon, label, description, isDestructive = false, disabled, onPress }) {
   const { colors } = useTheme();
