@@ -17,7 +17,8 @@ ALLOWED_TEXTS = [
     *["Jelly donut", "Spotted dick", "Cock-a-leekie", "Café negro", "Sex on the Beach"],
     *["Van Dyke brown", "Pussy willow", "Maine Coon", "Moby-Dick", "Cornhole", "Hell's Kitchen"],
     *["Who're we?", "Niger", "Shiite", "Assassin", "Cumin", "Smørrebrød", "Pen is blue"],
-    *["Room 455", "#A55A55", "Size S/M", "сок", "今日のごはん", "🍕"],
+    *["Hooker’s green", "Tit for tat", "Negroni", "Rapeseed", "Crappie", "Phuket", "Assam"],
+    *["Room 455", "Plank 45s", "#A55A55", "Size S/M", "сок", "今日のごはん", "🍕"],
 ]
 
 

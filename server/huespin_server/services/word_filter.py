@@ -19,6 +19,8 @@ ALLOWLIST = tomllib.loads(files(__package__).joinpath("allowlist.toml").read_tex
 ALLOWED_PHRASE = regex.compile(r"\b\L<phrases>\b", phrases=ALLOWLIST["phrases"])
 WORD = regex.compile(r"[\p{Latin}0-9]+")
 DIGITS = regex.compile(r"[0-9]+")
+# A number with a one-letter unit, such as "45s", is not a digit substitution.
+QUANTITY = regex.compile(r"\b[0-9]+[a-z]\b")
 
 
 def create_profanity_filter() -> ProfanityFilter:
@@ -34,7 +36,7 @@ PROFANITY_FILTER = create_profanity_filter()
 def contains_blocked_word(text: str) -> bool:
     # The library ignores punctuation inside a word, so it would read "who're" as one word.
     words = " ".join(WORD.findall(fold_text(text)))
-    words = ALLOWED_PHRASE.sub("", words)
+    words = QUANTITY.sub("", ALLOWED_PHRASE.sub("", words))
     # The library reads 1 as "i" only, and every digit as a letter, even in a numeric suffix.
     variants = [words, words.replace("1", "l"), DIGITS.sub(" ", words)]
     return any(PROFANITY_FILTER.is_profane_many(variants))
