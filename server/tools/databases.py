@@ -10,7 +10,7 @@ from alembic.config import Config
 from sqlalchemy import Connection, NullPool, create_engine, make_url, text
 
 from huespin_server import create_app
-from huespin_server.config import Settings, load_settings
+from huespin_server.config import ConfigurationError, Settings, load_settings
 from huespin_server.database import (
     CONNECT_TIMEOUT_SECONDS,
     MIGRATIONS_DIRECTORY,
@@ -52,7 +52,9 @@ def bind_database(database_url: str) -> Iterator[None]:
 
 
 def create_database_if_missing(database_url: str) -> None:
-    name = make_url(database_url).database or ""
+    name = make_url(database_url).database
+    if not name:
+        raise ConfigurationError("DATABASE_URL: must name a database")
     with connect_to_instance(database_url) as connection:
         if name not in connection.scalars(text("SELECT datname FROM pg_database")).all():
             quoted_name = connection.dialect.identifier_preparer.quote_identifier(name)
