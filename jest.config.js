@@ -37,7 +37,7 @@ module.exports = {
     {
       ...sharedOptions,
       displayName: 'node',
-      testMatch: ['<rootDir>/test/{config,domain,services,store}/**/*.test.js'],
+      testMatch: ['<rootDir>/test/{config,contract,domain,services,store,watch}/**/*.test.js'],
     },
     createPlatformProject('ios'),
     createPlatformProject('android'),

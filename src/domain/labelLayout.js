@@ -29,7 +29,7 @@ function estimateGraphemeWidthEm(grapheme) {
   return GLYPH_WIDTHS_EM.find(([pattern]) => pattern.test(decomposed))?.[1] ?? FULL_WIDTH_EM;
 }
 
-function estimateWidthEm(text) {
+export function estimateWidthEm(text) {
   return listGraphemes(text).reduce((sum, grapheme) => sum + estimateGraphemeWidthEm(grapheme), 0);
 }
 

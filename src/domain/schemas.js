@@ -1,5 +1,5 @@
-// The structure of stored data. The editor's text rules are deliberately absent: tightening them
-// must never make a stored wheel unreadable.
+// The structure of stored and received data. The editor's text rules are deliberately absent:
+// tightening them must never make a stored wheel unreadable.
 import * as v from 'valibot';
 
 import { MAX_OPTION_COUNT, MIN_OPTION_COUNT } from './wheel';
@@ -8,21 +8,19 @@ import { COLOR_HEX_PATTERN } from './wheelValidation';
 export const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
 const colorHexSchema = v.pipe(v.string(), v.regex(COLOR_HEX_PATTERN));
 
-const optionSchema = v.object({
-  id: v.string(),
-  label: v.string(),
-  colorHex: colorHexSchema,
-  order: v.number(),
-});
+function createOptionsSchema(extraEntries) {
+  const optionSchema = v.object({ label: v.string(), colorHex: colorHexSchema, ...extraEntries });
+  return v.pipe(
+    v.array(optionSchema),
+    v.minLength(MIN_OPTION_COUNT),
+    v.maxLength(MAX_OPTION_COUNT),
+  );
+}
 
 export const wheelSchema = v.object({
   id: v.string(),
   name: v.string(),
-  options: v.pipe(
-    v.array(optionSchema),
-    v.minLength(MIN_OPTION_COUNT),
-    v.maxLength(MAX_OPTION_COUNT),
-  ),
+  options: createOptionsSchema({ id: v.string(), order: v.number() }),
   isBuiltIn: v.boolean(),
   sourceMarketId: v.nullable(v.string()),
   publishedMarketId: v.nullable(v.string()),
@@ -52,3 +50,14 @@ export const settingsSchema = v.object({
   themeColorHex: colorHexSchema,
   publisherId: v.string(),
 });
+
+/** The fields of the API's MarketWheel that the app reads. */
+export const marketWheelSchema = v.object({
+  objectId: v.pipe(v.string(), v.uuid()),
+  name: v.string(),
+  options: createOptionsSchema(),
+  addCount: v.number(),
+  isOwner: v.boolean(),
+});
+
+export const marketPageSchema = v.object({ items: v.array(marketWheelSchema), total: v.number() });

@@ -64,3 +64,9 @@ export function createBuiltInWheel(environment) {
 export function appendCopySuffix(name) {
   return truncateText(name, MAX_NAME_LENGTH - COPY_SUFFIX.length).trimEnd() + COPY_SUFFIX;
 }
+
+/** Returns `name`, with the copy suffix if one of `wheels` has it already, ignoring case. */
+export function getImportName(name, wheels) {
+  const isTaken = wheels.some((wheel) => wheel.name.toLowerCase() === name.toLowerCase());
+  return isTaken ? appendCopySuffix(name) : name;
+}

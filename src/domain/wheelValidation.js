@@ -3,11 +3,13 @@ import { MAX_LABEL_LENGTH, MAX_NAME_LENGTH, MAX_OPTION_COUNT, MIN_OPTION_COUNT }
 
 export const COLOR_HEX_PATTERN = /^#[0-9A-F]{6}$/;
 
-function getTextError(input, maxLength, blankMessage) {
-  const text = normalizeText(input);
-  if (isBlank(text)) return blankMessage;
-  const length = countCodePoints(text);
+export function getLengthError(input, maxLength) {
+  const length = countCodePoints(normalizeText(input));
   return length > maxLength ? `Too long: ${length} of ${maxLength} characters` : null;
+}
+
+function getTextError(input, maxLength, blankMessage) {
+  return isBlank(normalizeText(input)) ? blankMessage : getLengthError(input, maxLength);
 }
 
 /** Returns the message to show beside the name field, or null if `name` is valid. */
