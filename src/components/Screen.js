@@ -10,12 +10,12 @@ import { useTheme } from '../theme/ThemeProvider';
 export function Screen({ children }) {
   const { colors, isDark } = useTheme();
   const insets = useSafeAreaInsets();
-  const safeArea = {
+  const insetPadding = {
     paddingTop: insets.top,
     paddingHorizontal: Math.max(insets.left, insets.right),
   };
   return (
-    <View style={[styles.screen, safeArea]}>
+    <View style={[styles.screen, insetPadding]}>
       <TintedFill testID="screen-tint" color={colors.background} />
       {!isDark && (
         <LinearGradient

@@ -1,16 +1,11 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { useAppStateEffect } from './useAppStateEffect';
 
-/** Loads `store`, and passes it the system events that it depends on. */
+/** Loads the phone's or the watch's `store`, and saves it when the app enters the background. */
 export function useStoreLifecycle(store) {
   useEffect(() => {
-    const { loadState, setReduceMotion } = store.getState();
-    loadState();
-    AccessibilityInfo.isReduceMotionEnabled().then(setReduceMotion);
-    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setReduceMotion);
-    return () => subscription.remove();
+    store.getState().loadState();
   }, [store]);
 
   // The system may end a background app without notice. iOS's 'inactive' is only an interruption.

@@ -5,6 +5,7 @@ import { useColorScheme } from 'react-native';
 
 import { TabNavigator } from './TabNavigator';
 import { SheetHost } from '../components/sheet/SheetHost';
+import { MarketDetailScreen } from '../screens/MarketDetail';
 import { WheelEditorScreen } from '../screens/WheelEditor';
 
 const Stack = createNativeStackNavigator();
@@ -16,7 +17,13 @@ export function RootNavigator() {
       <SheetHost>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
-          <Stack.Screen name="WheelEditor" component={WheelEditorScreen} />
+          <Stack.Screen
+            name="WheelEditor"
+            component={WheelEditorScreen}
+            // From iOS 26 a swipe anywhere goes back, which conflicts with closing a swiped row.
+            options={{ fullScreenGestureEnabled: false }}
+          />
+          <Stack.Screen name="MarketDetail" component={MarketDetailScreen} />
         </Stack.Navigator>
       </SheetHost>
     </NavigationContainer>

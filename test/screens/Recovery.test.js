@@ -4,11 +4,11 @@ import * as SplashScreen from 'expo-splash-screen';
 import * as history from '../../src/domain/history';
 import { launchApp, openTab, pressButton, readStoredState, spinWheel } from '../support/app';
 import { buildHistory, buildStoredTexts } from '../support/builders';
-import { createMemoryStorage } from '../support/environment';
+import { createMockStorage } from '../support/environment';
 
 describe('the splash', () => {
   it('stays while state is loading', async () => {
-    const storage = createMemoryStorage();
+    const storage = createMockStorage();
     storage.multiGet.mockReturnValue(new Promise(() => {}));
 
     await launchApp({ storage });
@@ -23,7 +23,7 @@ describe('the splash', () => {
   });
 
   it('hides after a failed read', async () => {
-    const storage = createMemoryStorage();
+    const storage = createMockStorage();
     storage.multiGet.mockRejectedValue(new Error('I/O error'));
 
     await launchApp({ storage });
@@ -33,7 +33,7 @@ describe('the splash', () => {
 });
 
 it('opens the stored data on Retry after a failed read', async () => {
-  const storage = createMemoryStorage(buildStoredTexts({ history: buildHistory(3) }));
+  const storage = createMockStorage(buildStoredTexts({ history: buildHistory(3) }));
   storage.multiGet.mockRejectedValueOnce(new Error('I/O error'));
   await launchApp({ storage });
 
@@ -45,7 +45,7 @@ it('opens the stored data on Retry after a failed read', async () => {
 
 describe('with corrupt data', () => {
   beforeEach(async () => {
-    await launchApp({ storage: createMemoryStorage({ 'huespin:wheels': '{' }) });
+    await launchApp({ storage: createMockStorage({ 'huespin:wheels': '{' }) });
   });
 
   it('tells the user what was reset', () => {

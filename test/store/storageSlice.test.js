@@ -3,18 +3,18 @@ import storageV1 from '../fixtures/storage-v1.json';
 import { buildHistory, buildStoredTexts, buildWheel } from '../support/builders';
 import {
   createLoadedStore,
-  createMemoryStorage,
+  createMockStorage,
   createTestEnvironment,
 } from '../support/environment';
 
 function createFilledStorage(replacedTexts) {
   const storedTexts = buildStoredTexts({ wheels: [buildWheel()], history: buildHistory(3) });
-  return createMemoryStorage({ ...storedTexts, ...replacedTexts });
+  return createMockStorage({ ...storedTexts, ...replacedTexts });
 }
 
 describe('loading', () => {
   it.each(Object.entries(storageV1))('opens %s of format 1 whole', async (key, document) => {
-    const storage = createMemoryStorage({ [key]: JSON.stringify(document) });
+    const storage = createMockStorage({ [key]: JSON.stringify(document) });
 
     const store = await createLoadedStore({ storage });
 
@@ -22,7 +22,7 @@ describe('loading', () => {
   });
 
   it('keeps the publisher ID of the first launch', async () => {
-    const storage = createMemoryStorage();
+    const storage = createMockStorage();
     const { publisherId } = (await createLoadedStore({ storage })).getState().settings;
 
     const relaunchedStore = await createLoadedStore({ storage });

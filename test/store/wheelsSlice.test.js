@@ -5,13 +5,13 @@ import {
   buildStoredTexts,
   buildWheel,
 } from '../support/builders';
-import { completeSpin, createLoadedStore, createMemoryStorage } from '../support/environment';
+import { completeSpin, createLoadedStore, createMockStorage } from '../support/environment';
 
 const dinner = buildWheel('Dinner', ['Pizza', 'Sushi'], { publishedMarketId: 'market-id' });
 
 function createStoreWithDinner(otherWheels = []) {
   const storedData = { wheels: [dinner, ...otherWheels], settings: { currentWheelId: dinner.id } };
-  return createLoadedStore({ storage: createMemoryStorage(buildStoredTexts(storedData)) });
+  return createLoadedStore({ storage: createMockStorage(buildStoredTexts(storedData)) });
 }
 
 it('stores normalized text, uppercase hex and each option’s order', async () => {

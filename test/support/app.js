@@ -4,7 +4,7 @@ import { Profiler } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { buildStoredTexts } from './builders';
-import { createMemoryStorage, createTestEnvironment } from './environment';
+import { createMockStorage, createTestEnvironment } from './environment';
 import { App } from '../../App';
 
 /** Advances timers and animations, then settles the promises that they started. */
@@ -14,17 +14,25 @@ export async function advanceTime(durationMs) {
 
 /**
  * Launches the app. `storedData` is the argument of buildStoredTexts; without it or `storage`,
- * the install is fresh. The returned `onCommit` is called for each React commit.
+ * the install is fresh. `sibling` is an element to render beside the app. The returned `onCommit`
+ * is called for each React commit.
  */
-export async function launchApp({ storedData, storage, random = () => 0.5, ...services } = {}) {
+export async function launchApp({
+  storedData,
+  storage,
+  random = () => 0.5,
+  sibling,
+  ...services
+} = {}) {
   const environment = createTestEnvironment({
-    storage: storage ?? createMemoryStorage(storedData && buildStoredTexts(storedData)),
+    storage: storage ?? createMockStorage(storedData && buildStoredTexts(storedData)),
     random,
   });
   const onCommit = jest.fn();
   render(
     <Profiler id="app" onRender={onCommit}>
       <App environment={environment} {...services} />
+      {sibling}
     </Profiler>,
   );
   await advanceTime(0);

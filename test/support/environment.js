@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { mersenne, unsafeUniformIntDistribution } from 'pure-rand';
 
+import { createMemoryStorage } from '../../dev/memoryStorage';
 import { createAppStore } from '../../src/store/createAppStore';
 
 export function createSeededRandom(seed) {
@@ -8,21 +9,16 @@ export function createSeededRandom(seed) {
   return () => unsafeUniformIntDistribution(0, 2 ** 32 - 1, generator) / 2 ** 32;
 }
 
-/** An in-memory AsyncStorage. `textsByKey` is its content. */
-export function createMemoryStorage(textsByKey = {}) {
-  return {
-    textsByKey,
-    multiGet: jest.fn(async (keys) => keys.map((key) => [key, textsByKey[key] ?? null])),
-    multiSet: jest.fn(async (entries) => {
-      Object.assign(textsByKey, Object.fromEntries(entries));
-    }),
-  };
+/** An in-memory AsyncStorage whose methods are mock functions. */
+export function createMockStorage(textsByKey) {
+  const storage = createMemoryStorage(textsByKey);
+  return { ...storage, multiGet: jest.fn(storage.multiGet), multiSet: jest.fn(storage.multiSet) };
 }
 
 /** By default every spin lasts 4 s and lands on the middle index: Lagoon, on Lucky Color. */
 export function createTestEnvironment(overrides) {
   return {
-    storage: createMemoryStorage(),
+    storage: createMockStorage(),
     createId: () => randomUUID(),
     getTimestamp: () => new Date().toISOString(),
     random: () => 0.5,
@@ -30,8 +26,8 @@ export function createTestEnvironment(overrides) {
   };
 }
 
-export async function createLoadedStore(environmentOverrides) {
-  const store = createAppStore(createTestEnvironment(environmentOverrides));
+export async function createLoadedStore(environmentOverrides, marketClient) {
+  const store = createAppStore(createTestEnvironment(environmentOverrides), marketClient);
   await store.getState().loadState();
   return store;
 }

@@ -8,7 +8,13 @@ export function SheetActions({ cancelLabel = 'Cancel', ...confirmProps }) {
   const { closeSheet } = useSheet();
   return (
     <View style={styles.row}>
-      <Button label={cancelLabel} variant="secondary" onPress={closeSheet} style={styles.button} />
+      <Button
+        // A request that was sent cannot be canceled.
+        label={confirmProps.isBusy ? 'Close' : cancelLabel}
+        variant="secondary"
+        onPress={closeSheet}
+        style={styles.button}
+      />
       <Button {...confirmProps} style={styles.button} />
     </View>
   );

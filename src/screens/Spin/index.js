@@ -5,12 +5,12 @@ import { FlickableWheel } from './components/FlickableWheel';
 import { RevealCard } from './components/RevealCard';
 import { SpinControls } from './components/SpinControls';
 import { WheelNameButton } from './components/WheelNameButton';
-import { useSpinScreen } from './useSpinScreen';
 import { Celebration } from '../../components/effects/Celebration';
 import { Screen } from '../../components/Screen';
 import { POINTER_OVERHANG } from '../../components/wheel/SpinningWheel';
+import { useStoreSpin } from '../../components/wheel/useStoreSpin';
 import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
-import { selectAreEffectsOn } from '../../store/selectors';
+import { selectAreEffectsOn, selectCurrentWheel } from '../../store/selectors';
 import { useAppActions, useAppSelector } from '../../store/StoreContext';
 import { GUTTER, MAX_CONTENT_WIDTH } from '../../theme/tokens';
 
@@ -25,7 +25,9 @@ function fitWheel(area) {
 }
 
 export function SpinScreen() {
-  const { wheel, spin, motion, spinWheel } = useSpinScreen();
+  const wheel = useAppSelector(selectCurrentWheel);
+  const hasHaptics = useAppSelector((state) => state.settings.haptics);
+  const { spin, motion, spinWheel } = useStoreSpin(wheel, { hasHaptics });
   const celebration = useAppSelector((state) => state.celebration);
   const hasEffects = useAppSelector(selectAreEffectsOn);
   const { endCelebration, restWheel } = useAppActions();

@@ -8,15 +8,16 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { AddOptionFooter } from './components/AddOptionFooter';
 import { DraftPreview } from './components/DraftPreview';
-import { EditorHeader } from './components/EditorHeader';
 import { ExitGuard } from './components/ExitGuard';
 import { NameField } from './components/NameField';
 import { OptionRow } from './components/OptionRow';
 import { createDraftStore, DraftContext } from './draftStore';
 import { useFocusScroll } from './useFocusScroll';
 import { useSaveDraft } from './useSaveDraft';
+import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
+import { StackHeader } from '../../components/StackHeader';
 import { MAX_OPTION_COUNT } from '../../domain/wheel';
 import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { selectWheel } from '../../store/selectors';
@@ -56,7 +57,9 @@ export function WheelEditorScreen({ route }) {
     <DraftContext value={draftStore}>
       <Screen>
         <ExitGuard />
-        <EditorHeader title={wheelId ? 'Edit wheel' : 'New wheel'} onSave={saveDraft} />
+        <StackHeader title={wheelId ? 'Edit wheel' : 'New wheel'}>
+          <Button label="Save" size="compact" onPress={saveDraft} />
+        </StackHeader>
         {/* Edge-to-edge Android does not resize the window for the keyboard, so both platforms pad. */}
         <KeyboardAvoidingView behavior="padding" style={styles.body}>
           <ReorderableList

@@ -1,4 +1,5 @@
 import { DeleteWheelSheet } from './DeleteWheelSheet';
+import { MarketMenuItems } from './MarketMenuItems';
 import { MenuItem } from './MenuItem';
 import { AppText } from '../../../components/AppText';
 import { Sheet } from '../../../components/sheet/Sheet';
@@ -54,6 +55,7 @@ export function WheelMenuSheet({ wheel, isCurrent }) {
         disabled={isCurrent || isSpinning}
         onPress={handleSetCurrent}
       />
+      <MarketMenuItems wheel={wheel} />
       <MenuItem
         icon="trash-outline"
         label="Delete"

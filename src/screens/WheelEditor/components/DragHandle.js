@@ -29,7 +29,9 @@ export function DragHandle({ optionId, index, isLast, canRemove }) {
       aria-label={`Reorder option ${index + 1}`}
       accessibilityActions={actions}
       onAccessibilityAction={handleAction}
-      onPressIn={startDrag}
+      // Unlike onPressIn, this cannot run after the release, which would leave the row lifted.
+      onLongPress={startDrag}
+      delayLongPress={10}
       style={styles.handle}
     >
       <Icon name="reorder-three-outline" size={26} color={colors.placeholderText} />
