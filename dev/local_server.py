@@ -44,11 +44,11 @@ def report_startup_errors() -> Iterator[None]:
         yield
     except DBAPIError as error:
         summary = str(error.orig).partition("\n")[0]
-        sys.exit(f"The market server cannot start. PostgreSQL (DATABASE_URL): {summary}")
+        sys.exit(f"PostgreSQL (DATABASE_URL): {summary}")
     except CommandError as error:
-        sys.exit(f"The market server cannot start. Migration failed: {error}")
+        sys.exit(f"Migration failed: {error}")
     except ConfigurationError as error:
-        sys.exit(f"The market server cannot start. {error}")
+        sys.exit(str(error))
 
 
 def parse_port(value: str) -> int:

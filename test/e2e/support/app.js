@@ -1,10 +1,13 @@
 // Drives the browser preview as a user does.
 import { buildStoredTexts } from '../../support/builders';
 
-/** Opens the app. `storedData` is the argument of buildStoredTexts; a reload keeps later changes. */
-export async function launchApp(page, { storedData, path = '/' } = {}) {
+/**
+ * Opens the app. `storedData` is the argument of buildStoredTexts; a reload keeps later changes.
+ * `market` is 'fake' or the port of a server.
+ */
+export async function launchApp(page, { storedData, market = 'fake' } = {}) {
   if (storedData) await seedStorage(page, buildStoredTexts(storedData));
-  await page.goto(path);
+  await page.goto(`/?market=${market}`);
   await page.getByTestId('spin-wheel').waitFor();
 }
 

@@ -1,1 +1,2 @@
+exports.MARKET_PORT = 4311;
 exports.PREVIEW_PORT = 4310;
