@@ -25,8 +25,12 @@ export function buildContent(name = 'Dinner', labels = ['Pizza', 'Sushi', 'Tacos
   };
 }
 
+export function buildWheelFrom(content) {
+  return createWheel(content, environment);
+}
+
 export function buildWheel(name, labels, overrides) {
-  return { ...createWheel(buildContent(name, labels), environment), ...overrides };
+  return { ...buildWheelFrom(buildContent(name, labels)), ...overrides };
 }
 
 /** Returns wheels of 12 options. No two have the same colors, so none shares a thumbnail. */

@@ -21,6 +21,10 @@ export function getButton(page, name) {
   return page.getByRole('button', { name, exact: true });
 }
 
+export function getField(page, name) {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
 export async function pressButton(page, name) {
   await getButton(page, name).click();
 }
