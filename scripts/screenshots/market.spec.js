@@ -1,8 +1,10 @@
+import { expect } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
 import { defineScene } from './variants';
-import { getField, openTab, pressButton } from '../../test/e2e/support/app';
+import { getButton, getField, openTab, pressButton } from '../../test/e2e/support/app';
 import { PREVIEW_PORT } from '../../test/e2e/support/ports';
+import { buildList } from '../../test/support/builders';
 
 const MARKET_URL_PATTERN = /\/wheels/;
 
@@ -15,10 +17,16 @@ function stallRequests(page) {
   return page.route(MARKET_URL_PATTERN, () => {});
 }
 
+function buildPageItems(contents) {
+  return buildList(20, (index) => ({
+    ...contents[index % contents.length],
+    objectId: randomUUID(),
+    isOwner: index === 1,
+  }));
+}
+
 defineScene('Market', async ({ page, contents, launchScene, captureScreen }) => {
-  const items = contents
-    .slice(0, 20)
-    .map((content, index) => ({ ...content, objectId: randomUUID(), isOwner: index === 1 }));
+  const items = buildPageItems(contents);
   const openCard = (index) => page.getByTestId('market-card').nth(index).click();
   await launchScene({ market: PREVIEW_PORT });
 
@@ -58,10 +66,13 @@ defineScene('Market lists', async ({ page, contents, launchScene, captureScreen 
   await openTab(page, 'Market');
   await captureScreen('market-loading');
 
-  const items = [{ ...contents[0], objectId: randomUUID(), isOwner: false }];
-  await answerRequests(page, { items, total: 2 });
-  await page.route(/skip=1/, (route) => route.abort());
+  await answerRequests(page, { items: buildPageItems(contents), total: 21 });
+  await page.route(/skip=20/, (route) => route.abort());
   await pressButton(page, 'Most added');
+  await expect(async () => {
+    await page.getByTestId('market-list').evaluate((list) => (list.scrollTop += 600));
+    await expect(getButton(page, 'Retry')).toBeInViewport({ ratio: 1, timeout: 300 });
+  }).toPass();
   await captureScreen('market-page-failed');
 
   await answerRequests(page, { items: [], total: 0 });

@@ -27,6 +27,6 @@ export function AppText({ variant = 'row', color, isNumeric = false, style, ...t
 
 const styles = StyleSheet.create({
   // React Native mirrors 'left' in a right-to-left layout; the default follows the text's script.
-  text: { textAlign: 'left' },
+  text: { minWidth: 0, textAlign: 'left' },
   numeric: { fontVariant: ['tabular-nums'] },
 });

@@ -13,8 +13,11 @@ const LONG_DURATION_MS = 6000;
 // Clears the tab bar, and the buttons at the bottom of a sheet.
 const BOTTOM_CLEARANCE = 78;
 
+let latestMessage = null;
+
 /** Replaces the visible toast. `action` is an optional `{ label, onPress }`. */
 export function showToast(message, { action, isError = false } = {}) {
+  latestMessage = message;
   Toast.show({
     type: 'message',
     props: { message, action, isError },
@@ -25,6 +28,10 @@ export function showToast(message, { action, isError = false } = {}) {
 
 export function hideToast() {
   Toast.hide();
+}
+
+export function hideToastWithMessage(message) {
+  if (latestMessage === message) hideToast();
 }
 
 function ToastCard({ isVisible, message, action, isError }) {

@@ -1,6 +1,7 @@
 import { applyOpacity, blendColors, getContrastRatio, getTextColorOn } from '../domain/color';
 
-const WHITE = '#FFFFFF';
+export const WHITE = '#FFFFFF';
+
 const TINT_OPACITY = 0.2;
 const MIN_FILL_CONTRAST = 1.3;
 
@@ -45,10 +46,14 @@ function createDarkColors(accentHex) {
   };
 }
 
+export function areColorsClose(firstHex, secondHex) {
+  return getContrastRatio(firstHex, secondHex) < MIN_FILL_CONTRAST;
+}
+
 /** Returns a border color for `fillHex`: visible only if the fill is close to `backdropHex`. */
 export function getOutlineColor(fillHex, backdropHex) {
-  const isClose = getContrastRatio(fillHex, backdropHex) < MIN_FILL_CONTRAST;
-  return isClose ? blendColors(backdropHex, getTextColorOn(backdropHex), 0.3) : fillHex;
+  if (!areColorsClose(fillHex, backdropHex)) return fillHex;
+  return blendColors(backdropHex, getTextColorOn(backdropHex), 0.3);
 }
 
 export function createTheme(isDark, accentHex) {

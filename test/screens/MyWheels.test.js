@@ -125,6 +125,14 @@ describe('during a spin', () => {
     expect(screen.getByTestId('toast')).toHaveTextContent('Wait for the spin to finish');
   });
 
+  it('removes that message at the landing', async () => {
+    await pressButton('Lucky Color, switch wheel');
+
+    await waitForLanding();
+
+    expect(screen.queryByTestId('toast')).toBeNull();
+  });
+
   it('says why the editor does not open', async () => {
     await openTab('My Wheels');
 

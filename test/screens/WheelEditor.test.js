@@ -152,7 +152,7 @@ describe('the keyboard', () => {
     const layout = { x: 0, y: 0, width: 320, height: 230 };
     fireEvent(screen.getByTestId('option-list'), 'layout', { nativeEvent: { layout } });
 
-    expect(scrollToIndex).toHaveBeenCalledWith({ index: 11, viewPosition: 0.6 });
+    expect(scrollToIndex).toHaveBeenCalledWith({ index: 11, viewPosition: 0.75 });
   });
 });
 

@@ -5,6 +5,8 @@ import { getSegmentDegrees } from '../../domain/spin';
 import { FACE_RADIUS, PEG_RADIUS } from '../../domain/wheelGeometry';
 
 const TOP_DEGREES = -90;
+// Keeps a segment distinct from a surface of the same color.
+const OUTLINE_COLOR = '#9AA0AE66';
 
 export function createPaint(color) {
   const paint = Skia.Paint();
@@ -63,8 +65,7 @@ function eraseSeparators(canvas, radius, optionCount, strokeWidth) {
 
 export function drawWheelFace(canvas, { radius, colors }) {
   const faceRadius = radius * FACE_RADIUS;
-  // The outline keeps a segment that has the bezel's color distinct from it.
-  canvas.drawCircle(0, 0, faceRadius + 1, createPaint('#8A90A033'));
+  canvas.drawCircle(0, 0, faceRadius + 1, createPaint(OUTLINE_COLOR));
   drawSegments(canvas, faceRadius, colors);
   drawCenterHighlight(canvas, radius * 0.3);
   eraseSeparators(canvas, faceRadius, colors.length, Math.max(1.5, radius * 0.014));
@@ -75,7 +76,7 @@ export function drawWheelFace(canvas, { radius, colors }) {
 }
 
 export function drawThumbnail(canvas, { radius, colors }) {
-  canvas.drawCircle(0, 0, radius, createPaint('#8A90A033'));
+  canvas.drawCircle(0, 0, radius, createPaint(OUTLINE_COLOR));
   drawSegments(canvas, radius - 1.5, colors);
   eraseSeparators(canvas, radius, colors.length, Math.max(2, radius * 0.04));
   canvas.drawCircle(0, 0, radius * 0.26, createErasePaint());

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FlickableWheel } from './components/FlickableWheel';
@@ -7,6 +7,8 @@ import { SpinControls } from './components/SpinControls';
 import { WheelNameButton } from './components/WheelNameButton';
 import { Celebration } from '../../components/effects/Celebration';
 import { Screen } from '../../components/Screen';
+import { hideToastWithMessage } from '../../components/Toast';
+import { WHEEL_ERROR_MESSAGES } from '../../components/useWheelCommands';
 import { POINTER_OVERHANG } from '../../components/wheel/SpinningWheel';
 import { useStoreSpin } from '../../components/wheel/useStoreSpin';
 import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
@@ -33,6 +35,10 @@ export function SpinScreen() {
   const { endCelebration, restWheel } = useAppActions();
   const isCompact = useIsCompactHeight();
   const [wheelFrame, setWheelFrame] = useState(null);
+
+  useEffect(() => {
+    if (spin.record) hideToastWithMessage(WHEEL_ERROR_MESSAGES.spinning);
+  }, [spin.record]);
 
   function handleAreaLayout({ nativeEvent }) {
     const frame = fitWheel(nativeEvent.layout);

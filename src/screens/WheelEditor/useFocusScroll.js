@@ -11,7 +11,7 @@ export function useFocusScroll(draftStore, nameOffset) {
     const index = draftStore
       .getState()
       .options.findIndex(({ id }) => id === focusedFieldId.current);
-    if (index !== -1) listRef.current.scrollToIndex({ index, viewPosition: 0.6 });
+    if (index !== -1) listRef.current.scrollToIndex({ index, viewPosition: 0.75 });
     if (focusedFieldId.current === NAME_FIELD_ID)
       listRef.current.scrollToOffset({ offset: nameOffset });
   }, [draftStore, nameOffset]);

@@ -7,7 +7,7 @@ import { useTheme } from '../../../theme/ThemeProvider';
 import { RADII } from '../../../theme/tokens';
 
 const PULSE_ANIMATION = {
-  animationName: { from: { opacity: 1 }, to: { opacity: 0.55 } },
+  animationName: { from: { opacity: 1 }, to: { opacity: 0.7 } },
   animationDuration: 800,
   animationDirection: 'alternate',
   animationIterationCount: 'infinite',
@@ -16,7 +16,7 @@ const PULSE_ANIMATION = {
 export function SkeletonGrid({ cardCount }) {
   const { colors } = useTheme();
   const isReduceMotionOn = useAppSelector((state) => state.isReduceMotionOn);
-  const shapeStyle = { backgroundColor: colors.fill, borderRadius: RADII.pill };
+  const shapeStyle = { backgroundColor: colors.border, borderRadius: RADII.pill };
   return (
     <Animated.View
       accessible

@@ -2,6 +2,7 @@ import { I18nManager, StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { SettingRow } from './SettingRow';
+import { areColorsClose, WHITE } from '../../../theme/createTheme';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { RADII } from '../../../theme/tokens';
 
@@ -11,6 +12,10 @@ const SWITCH_TRANSITION = {
   transitionDuration: 180,
 };
 
+function getThumbColor({ accent, onAccent }) {
+  return areColorsClose(WHITE, accent) ? onAccent : WHITE;
+}
+
 /** The native Switch cannot be outlined, so it would disappear under a white or black accent. */
 export function SwitchRow({ isOn, onChange, ...rowProps }) {
   const { colors } = useTheme();
@@ -19,7 +24,7 @@ export function SwitchRow({ isOn, onChange, ...rowProps }) {
     borderColor: isOn ? colors.accentOutline : colors.placeholderText,
   };
   const thumbStyle = {
-    backgroundColor: isOn ? '#FFFFFF' : colors.placeholderText,
+    backgroundColor: isOn ? getThumbColor(colors) : colors.placeholderText,
     transform: [{ translateX: isOn ? THUMB_TRAVEL : 0 }, { scale: isOn ? 1 : 0.7 }],
   };
   return (
