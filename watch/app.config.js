@@ -10,13 +10,14 @@ module.exports = {
   slug: 'huespin-watch',
   version: phoneConfig.version,
   platforms: ['android'],
-  icon: '../assets/icon.png',
+  icon: require.resolve('../assets/icon.png'),
   android: {
     // The Data Layer connects only apps that have the same application ID and signature.
     ...android,
     versionCode: VERSION_CODE_OFFSET + android.versionCode,
+    blockedPermissions: [...android.blockedPermissions, 'android.permission.INTERNET'],
     adaptiveIcon: {
-      foregroundImage: '../assets/adaptive-icon.png',
+      foregroundImage: require.resolve('../assets/adaptive-icon.png'),
       backgroundColor: android.adaptiveIcon.backgroundColor,
     },
   },
@@ -24,7 +25,11 @@ module.exports = {
     './withWearManifest',
     [
       'expo-splash-screen',
-      { image: '../assets/splash-dark.png', imageWidth: 48, backgroundColor: '#000000' },
+      {
+        image: require.resolve('../assets/splash-dark.png'),
+        imageWidth: 48,
+        backgroundColor: '#000000',
+      },
     ],
   ],
 };
