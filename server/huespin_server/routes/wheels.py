@@ -27,7 +27,7 @@ OWNERSHIP_ERRORS = (ErrorCode.NOT_FOUND, ErrorCode.NOT_OWNER)
 blueprint = APIBlueprint("wheels", __name__)
 
 
-def serialize_wheel(wheel: Wheel, caller_digest: bytes) -> MarketWheel:
+def serialize_wheel(wheel: Wheel | search.WheelRow, caller_digest: bytes) -> MarketWheel:
     return MarketWheel(
         object_id=wheel.id,
         name=wheel.name,

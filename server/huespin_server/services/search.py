@@ -3,9 +3,9 @@
 import re
 from collections.abc import Sequence
 from functools import cache
-from typing import Literal
+from typing import Any, Literal
 
-from sqlalchemy import ColumnElement, Select, bindparam, func, select
+from sqlalchemy import ColumnElement, Row, Select, bindparam, func, select
 
 from huespin_server.database import db
 from huespin_server.models import Wheel
@@ -13,6 +13,8 @@ from huespin_server.schemas import SortOrder, WheelQuery
 from huespin_server.text import fold_text
 
 MatchMode = Literal["all", "trigram", "scan"]
+# Has the attributes of Wheel, without the cost of an ORM instance.
+WheelRow = Row[*tuple[Any, ...]]
 
 TRIGRAM = re.compile(r"[^\W_]{3}")
 LIKE_METACHARACTER = re.compile(r"[%_\\]")
@@ -31,7 +33,7 @@ ORDER_BY_SORT = {
 }
 
 
-def search_wheels(query: WheelQuery) -> tuple[Sequence[Wheel], int]:
+def search_wheels(query: WheelQuery) -> tuple[Sequence[WheelRow], int]:
     """Return the requested page and the number of matching wheels."""
     search_text = fold_text(query.q)
     match_mode = _choose_match_mode(search_text)
@@ -42,12 +44,13 @@ def search_wheels(query: WheelQuery) -> tuple[Sequence[Wheel], int]:
         "limit": query.limit,
     }
 
-    wheels = db.session.scalars(_build_page_statement(match_mode, query.sort), parameters).all()
+    connection = db.session.connection()
+    wheels = connection.execute(_build_page_statement(match_mode, query.sort), parameters).all()
     is_past_end = not wheels and query.skip > 0
     if len(wheels) < query.limit and not is_past_end:
         # The last page determines the total, so a search with few matches needs only one scan.
         return wheels, query.skip + len(wheels)
-    return wheels, db.session.scalars(_build_count_statement(match_mode), parameters).one()
+    return wheels, connection.scalars(_build_count_statement(match_mode), parameters).one()
 
 
 def _choose_match_mode(search_text: str) -> MatchMode:
@@ -62,7 +65,7 @@ def _build_like_pattern(search_text: str) -> str:
 
 
 @cache
-def _build_page_statement(match_mode: MatchMode, sort: SortOrder) -> Select[Wheel]:
+def _build_page_statement(match_mode: MatchMode, sort: SortOrder) -> Select[*tuple[Any, ...]]:
     # Selecting the IDs first lets PostgreSQL filter and skip inside an index, and read only the
     # rows of the page from the table.
     page_ids = (
@@ -73,7 +76,11 @@ def _build_page_statement(match_mode: MatchMode, sort: SortOrder) -> Select[Whee
         .limit(bindparam("limit"))
         .subquery()
     )
-    return select(Wheel).join(page_ids, Wheel.id == page_ids.c.id).order_by(*ORDER_BY_SORT[sort])
+    return (
+        select(Wheel.__table__)
+        .join(page_ids, Wheel.id == page_ids.c.id)
+        .order_by(*ORDER_BY_SORT[sort])
+    )
 
 
 @cache
