@@ -8,6 +8,8 @@ export function useFocusScroll(draftStore, nameOffset) {
   const focusedFieldId = useRef(null);
 
   const scrollToFocusedField = useCallback(() => {
+    // autoFocus can precede the list's ref. The list's first layout scrolls in that case.
+    if (!listRef.current) return;
     const index = draftStore
       .getState()
       .options.findIndex(({ id }) => id === focusedFieldId.current);

@@ -6,6 +6,10 @@ import { buildStoredTexts } from '../../support/builders';
  * `market` is 'fake' or the port of a server.
  */
 export async function launchApp(page, { storedData, market = 'fake' } = {}) {
+  // An uncaught error in the page fails the test.
+  page.on('pageerror', (error) => {
+    throw error;
+  });
   if (storedData) await seedStorage(page, buildStoredTexts(storedData));
   await page.goto(`/?market=${market}`);
   await page.getByTestId('spin-wheel').waitFor();
