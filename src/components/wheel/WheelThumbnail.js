@@ -1,19 +1,24 @@
-import { memo } from 'react';
-import { Image, PixelRatio } from 'react-native';
+import { memo, useDeferredValue } from 'react';
+import { Image, PixelRatio, View } from 'react-native';
 
-import { getThumbnailUri } from './thumbnailCache';
+import { getThumbnailUri, isThumbnailCached } from './thumbnailCache';
 import { listOptionColors } from '../../domain/wheel';
 
 export const WheelThumbnail = memo(function WheelThumbnail({ options, size }) {
+  const colors = listOptionColors(options);
   const pixelSize = PixelRatio.getPixelSizeForLayoutSize(size);
+  const style = { width: size, height: size };
+  // Drawing takes milliseconds, so it waits for a later render, which touches can interrupt.
+  const isReady = useDeferredValue(true, isThumbnailCached(colors, pixelSize));
+  if (!isReady) return <View style={style} />;
   return (
     <Image
       testID="wheel-thumbnail"
       aria-hidden
       accessibilityIgnoresInvertColors
       fadeDuration={0}
-      source={{ uri: getThumbnailUri(listOptionColors(options), pixelSize) }}
-      style={{ width: size, height: size }}
+      source={{ uri: getThumbnailUri(colors, pixelSize) }}
+      style={style}
     />
   );
 });

@@ -19,9 +19,17 @@ function renderThumbnailUri(colors, pixelSize) {
   return uri;
 }
 
+function getCacheKey(colors, pixelSize) {
+  return `${pixelSize}${colors.join('')}`;
+}
+
+export function isThumbnailCached(colors, pixelSize) {
+  return thumbnailCache.has(getCacheKey(colors, pixelSize));
+}
+
 /** Returns a PNG data URI. Lists show images because each Skia Canvas owns a native surface. */
 export function getThumbnailUri(colors, pixelSize) {
-  const key = `${pixelSize}${colors.join('')}`;
+  const key = getCacheKey(colors, pixelSize);
   if (!thumbnailCache.has(key)) thumbnailCache.set(key, renderThumbnailUri(colors, pixelSize));
   return thumbnailCache.get(key);
 }
