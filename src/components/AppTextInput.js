@@ -19,5 +19,11 @@ export function AppTextInput({ style, ...inputProps }) {
 
 const styles = StyleSheet.create({
   // Unlike Text, a TextInput does not mirror 'left' in a right-to-left layout.
-  input: { minWidth: 0, padding: 0, fontSize: 16, textAlign: I18nManager.isRTL ? 'right' : 'left' },
+  input: {
+    minWidth: 0,
+    paddingHorizontal: 0,
+    paddingVertical: 10,
+    fontSize: 16,
+    textAlign: I18nManager.isRTL ? 'right' : 'left',
+  },
 });

@@ -1,7 +1,7 @@
 import { colord } from 'colord';
 
 export const DEFAULT_ACCENT_HEX = '#7950F2';
-export const MAX_RECENT_COLOR_COUNT = 10;
+const MAX_RECENT_COLOR_COUNT = 10;
 
 export const QUICK_COLORS = {
   Coral: '#FF6B6B',

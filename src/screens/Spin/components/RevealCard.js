@@ -18,6 +18,7 @@ import { Icon } from '../../../components/Icon';
 import { Swatch } from '../../../components/Swatch';
 import { applyOpacity, getTextColorOn } from '../../../domain/color';
 import { countCodePoints } from '../../../domain/text';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { CONTENT_COLUMN, GUTTER, RADII } from '../../../theme/tokens';
 
@@ -55,6 +56,8 @@ export function RevealCard({ record, isLuckyColor, isCompact, hasEffects, onClos
   const { colors } = useTheme();
   const { cardStyle, swatchStyle } = useEntranceStyles(hasEffects);
   const { optionLabel, colorHex } = record;
+  const isLargeText = useIsLargeText();
+  const isLongLabel = countCodePoints(optionLabel) > MAX_TITLE_SIZE_LENGTH;
   const swatchSize = isCompact ? 64 : 84;
 
   return (
@@ -91,7 +94,7 @@ export function RevealCard({ record, isLuckyColor, isCompact, hasEffects, onClos
             </AppText>
             <AppText
               testID="reveal-label"
-              variant={countCodePoints(optionLabel) > MAX_TITLE_SIZE_LENGTH ? 'heading' : 'title'}
+              variant={isLongLabel || isLargeText ? 'heading' : 'title'}
             >
               {optionLabel}
             </AppText>
@@ -100,7 +103,12 @@ export function RevealCard({ record, isLuckyColor, isCompact, hasEffects, onClos
         </View>
         <View style={styles.actions}>
           <Button label="Close" variant="secondary" onPress={onClose} style={styles.button} />
-          <Button label="Spin again" icon="refresh" onPress={onSpinAgain} style={styles.button} />
+          <Button
+            label="Spin again"
+            icon={isLargeText ? undefined : 'refresh'}
+            onPress={onSpinAgain}
+            style={styles.button}
+          />
         </View>
       </Animated.View>
     </Animated.View>

@@ -3,6 +3,7 @@ import { TextField } from '../../../components/TextField';
 import { countCodePoints, normalizeText } from '../../../domain/text';
 import { MAX_NAME_LENGTH } from '../../../domain/wheel';
 import { getNameError } from '../../../domain/wheelValidation';
+import { LARGE_TEXT_MAX_SCALE } from '../../../theme/tokens';
 import { NAME_FIELD_ID, useDraftActions, useDraftSelector } from '../draftStore';
 import { useDraftField } from '../useDraftField';
 
@@ -20,7 +21,7 @@ export function NameField({ autoFocus, onFocusChange }) {
       onChangeText={setName}
       error={isValidated ? getNameError(name) : null}
       trailing={
-        <AppText variant="secondary" isNumeric>
+        <AppText variant="secondary" isNumeric maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}>
           {`${countCodePoints(normalizeText(name))}/${MAX_NAME_LENGTH}`}
         </AppText>
       }
