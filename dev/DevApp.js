@@ -9,6 +9,7 @@ import { deviceEnvironment } from '../src/services/deviceEnvironment';
 
 // Wider than a tablet in portrait orientation.
 const MIN_SIDE_PANEL_WINDOW_WIDTH = 1100;
+const PANEL_FINGER_COUNT = 4;
 
 const market = createDevMarket();
 const linkPair = createFakeLinkPair();
@@ -23,8 +24,13 @@ export function DevApp() {
     DevSettings.addMenuItem('Watch and market stand-ins', () => setIsPanelOpen(true));
   }, []);
 
+  // Expo Go shows no custom menu items.
+  function handleTouchStart({ nativeEvent }) {
+    if (nativeEvent.touches.length === PANEL_FINGER_COUNT) setIsPanelOpen(true);
+  }
+
   return (
-    <View style={styles.window}>
+    <View onTouchStart={handleTouchStart} style={styles.window}>
       <App
         environment={deviceEnvironment}
         marketClient={market.client}
