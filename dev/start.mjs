@@ -3,7 +3,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
-import './copyCanvasKit.mjs';
+import './copyPreviewAssets.mjs';
 
 const FALLBACK_HINT = 'The rest of the app works, and `npm run dev:fake` needs no server.';
 

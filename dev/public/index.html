@@ -5,6 +5,11 @@
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <title>Huespin</title>
     <style>
+      @font-face {
+        font-family: Roboto;
+        font-weight: 100 900;
+        src: url('/roboto-latin-wght-normal.woff2');
+      }
       html,
       body,
       #root {

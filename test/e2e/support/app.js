@@ -13,6 +13,7 @@ export async function launchApp(page, { storedData, market = 'fake' } = {}) {
   if (storedData) await seedStorage(page, buildStoredTexts(storedData));
   await page.goto(`/?market=${market}`);
   await page.getByTestId('spin-wheel').waitFor();
+  await page.evaluate(() => document.fonts.ready);
 }
 
 export async function seedStorage(page, storedTexts) {
