@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
+import { LinearTransition } from 'react-native-reanimated';
 import ReorderableList from 'react-native-reorderable-list';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -71,6 +72,7 @@ export function WheelEditorScreen({ route }) {
             onReorder={({ from, to }) => draftStore.getState().moveOption(from, to)}
             panGesture={reorderGesture}
             cellAnimations={DRAGGED_CELL_STYLE}
+            itemLayoutAnimation={LinearTransition}
             initialNumToRender={MAX_OPTION_COUNT}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[CONTENT_COLUMN, { paddingBottom: insets.bottom + GUTTER }]}
