@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { shallow } from 'zustand/vanilla/shallow';
 
 /**
  * A group of top-level state fields that is stored under one key as `{ version, state }`.
@@ -28,9 +29,10 @@ function serializeDocument({ version, schema }, state) {
   return JSON.stringify({ version, state: Object.fromEntries(fields) });
 }
 
+// filter and map return a new array even if no item changed, so identity is not enough.
 function listChangedDocuments(documents, state, previousState) {
   return documents.filter(({ schema }) =>
-    Object.keys(schema.entries).some((field) => state[field] !== previousState[field]),
+    Object.keys(schema.entries).some((field) => !shallow(state[field], previousState[field])),
   );
 }
 

@@ -99,6 +99,17 @@ describe('the outbox', () => {
     expect(watch.getState().outbox).toHaveLength(1);
   });
 
+  it('is not written again for a repeated acknowledgement', async () => {
+    const { id: recordId } = completeSpin(watch);
+    await waitForSync();
+    watch.storage.multiSet.mockClear();
+
+    phone.channel.sendMessage('resultAck', { recordId });
+    await waitForSync();
+
+    expect(watch.storage.multiSet).not.toHaveBeenCalled();
+  });
+
   it('empties once the phone has stored the result', async () => {
     phone.storage.multiSet.mockRejectedValueOnce(new Error('Disk full'));
 
