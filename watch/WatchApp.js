@@ -43,7 +43,7 @@ export function WatchApp({ environment, watchLink, crown, screenSize }) {
   return (
     <StoreContext value={store}>
       <ThemeProvider isDark accentHex={DEFAULT_ACCENT_HEX}>
-        <View testID="watch-screen" style={styles.screen}>
+        <View style={styles.screen}>
           <WatchContent crown={crown} screenSize={screenSize} />
         </View>
       </ThemeProvider>

@@ -13,7 +13,6 @@ export const WheelThumbnail = memo(function WheelThumbnail({ options, size }) {
   if (!isReady) return <View style={style} />;
   return (
     <Image
-      testID="wheel-thumbnail"
       aria-hidden
       accessibilityIgnoresInvertColors
       fadeDuration={0}

@@ -32,7 +32,6 @@ export function MyWheelsScreen() {
         <Button label="New wheel" icon="add" size="compact" onPress={openNewWheel} />
       </ScreenHeader>
       <Animated.FlatList
-        testID="wheel-list"
         data={wheels}
         renderItem={({ item }) => <WheelRow wheel={item} isCurrent={item === currentWheel} />}
         itemLayoutAnimation={LinearTransition}
