@@ -9,11 +9,11 @@ import { buildList } from '../../test/support/builders';
 const MARKET_URL_PATTERN = /\/wheels/;
 
 // The most recently added route handles a request.
-function answerRequests(page, json, status = 200) {
+function fulfillRequests(page, json, status = 200) {
   return page.route(MARKET_URL_PATTERN, (route) => route.fulfill({ json, status }));
 }
 
-function stallRequests(page) {
+function suspendRequests(page) {
   return page.route(MARKET_URL_PATTERN, () => {});
 }
 
@@ -30,14 +30,14 @@ defineScene('Market', async ({ page, contents, launchScene, captureScreen }) => 
   const openCard = (index) => page.getByTestId('market-card').nth(index).click();
   await launchScene({ market: PREVIEW_PORT });
 
-  await answerRequests(page, {}, 503);
+  await fulfillRequests(page, {}, 503);
   await openTab(page, 'Market');
   await captureScreen('market-offline');
-  await answerRequests(page, { items, total: items.length });
+  await fulfillRequests(page, { items, total: items.length });
   await pressButton(page, 'Retry');
   await captureScreen('market');
 
-  await answerRequests(page, items[1]);
+  await fulfillRequests(page, items[1]);
   await openCard(1);
   await captureScreen('detail-own');
   await pressButton(page, 'Unpublish');
@@ -45,15 +45,15 @@ defineScene('Market', async ({ page, contents, launchScene, captureScreen }) => 
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Back');
 
-  await answerRequests(page, { code: 'not_found' }, 404);
+  await fulfillRequests(page, { code: 'not_found' }, 404);
   await openCard(2);
   await captureScreen('detail-removed');
   await pressButton(page, 'Back');
 
-  await answerRequests(page, {}, 503);
+  await fulfillRequests(page, {}, 503);
   await openCard(0);
   await captureScreen('detail-offline');
-  await answerRequests(page, items[0]);
+  await fulfillRequests(page, items[0]);
   await pressButton(page, 'Retry');
   await captureScreen('detail');
   await pressButton(page, 'Add to my wheels');
@@ -62,11 +62,11 @@ defineScene('Market', async ({ page, contents, launchScene, captureScreen }) => 
 
 defineScene('Market lists', async ({ page, contents, launchScene, captureScreen }) => {
   await launchScene({ market: PREVIEW_PORT });
-  await stallRequests(page);
+  await suspendRequests(page);
   await openTab(page, 'Market');
   await captureScreen('market-loading');
 
-  await answerRequests(page, { items: buildPageItems(contents), total: 21 });
+  await fulfillRequests(page, { items: buildPageItems(contents), total: 21 });
   await page.route(/skip=20/, (route) => route.abort());
   await pressButton(page, 'Most added');
   await expect(async () => {
@@ -75,22 +75,29 @@ defineScene('Market lists', async ({ page, contents, launchScene, captureScreen 
   }).toPass();
   await captureScreen('market-page-failed');
 
-  await answerRequests(page, { items: [], total: 0 });
+  await fulfillRequests(page, { items: [], total: 0 });
   await getField(page, 'Search wheels').fill('zeppelin');
   await page.getByText('No wheels found').waitFor();
   await captureScreen('market-empty');
+  await getField(page, 'Search wheels').fill('zeppelin '.repeat(12));
+  await captureScreen('market-query-error');
 });
 
 defineScene('Publish', async ({ page, contents, launchScene, captureScreen }) => {
   await launchScene({ market: PREVIEW_PORT });
   await openTab(page, 'My Wheels');
+  await pressButton(page, `Menu for ${contents[0].name}`);
+  await pressButton(page, 'Update in Market');
+  await captureScreen('publish-update');
+  await pressButton(page, 'Cancel');
+
   await pressButton(page, `Menu for ${contents[1].name}`);
   await pressButton(page, 'Publish');
   await captureScreen('publish');
-  await answerRequests(page, { code: 'content_rejected' }, 422);
+  await fulfillRequests(page, { code: 'content_rejected' }, 422);
   await pressButton(page, 'Publish');
   await captureScreen('publish-rejected');
-  await stallRequests(page);
+  await suspendRequests(page);
   await pressButton(page, 'Publish');
   await captureScreen('publish-pending');
 });

@@ -42,6 +42,11 @@ defineScene('Damaged data and a failed write', async ({ page, captureScreen }) =
   await pressButton(page, 'Continue');
   await openTab(page, 'My Wheels');
   await captureScreen('wheels-first');
+  await pressButton(page, 'New wheel');
+  await pressButton(page, 'Color of option 1');
+  await captureScreen('editor-picker-first');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Back');
   await page.evaluate(() => {
     Storage.prototype.setItem = () => {
       throw new Error('Storage is full');

@@ -2,7 +2,7 @@ import { test } from '@playwright/test';
 
 import { LONGEST_CONTENTS } from './variants';
 import { LUCKY_COLOR_CONTENT } from '../../src/domain/wheel';
-import { launchApp, pressButton } from '../../test/e2e/support/app';
+import { launchApp, pressButton, seedStorage } from '../../test/e2e/support/app';
 import { buildWheelFrom } from '../../test/support/builders';
 
 const WATCH_VARIANTS = [
@@ -38,5 +38,18 @@ for (const { name, content, isRound, isSmall } of WATCH_VARIANTS) {
     await captureWatch('unpaired');
     await setSwitch('Paired', true);
     await captureWatch('waiting');
+  });
+}
+
+for (const [stateName, storedText] of [
+  ['damaged', '{'],
+  ['read-failed', '{"version":999,"state":{}}'],
+]) {
+  test(`Watch, storage ${stateName}`, async ({ page }) => {
+    await seedStorage(page, { 'huespin-watch:outbox': storedText });
+    await launchApp(page);
+    await page.getByRole('switch', { name: 'Small screen' }).check();
+    const path = `screenshots/watch/storage-${stateName}.png`;
+    await page.getByTestId('watch-case').screenshot({ path });
   });
 }
