@@ -38,7 +38,7 @@ export function createWatchStore(environment) {
 
     ...createSpinSlice(store, environment, {
       source: 'watch',
-      selectWheel: (state) => state.wheel,
+      selectWheelToSpin: (state) => state.wheel,
       getResultChanges: ({ outbox }, record) => ({
         outbox: [...outbox, record].slice(-MAX_HISTORY_LENGTH),
       }),

@@ -20,7 +20,7 @@ export function createWearOsCrown(wearLinkModule) {
   };
 }
 
-/** Returns a rotation listener that calls `onTurn(direction)`, but not for a brush of the crown. */
+/** Returns a rotation listener that calls `onTurn(direction)` once deltas sum to MIN_TURN_DELTA. */
 export function createTurnDetector(onTurn) {
   let totalDelta = 0;
   let lastEventMs = 0;

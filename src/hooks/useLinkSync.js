@@ -5,7 +5,7 @@ import { createMessageChannel } from '../services/messageChannel';
 
 /**
  * Runs `startSync(store, channel)` once `store` has loaded, unless `watchLink` is null. An earlier
- * message gets no answer, so its sender repeats it.
+ * message gets no response, so its sender repeats it.
  */
 export function useLinkSync(startSync, { store, watchLink, environment }) {
   const isLoaded = useStore(store, (state) => state.storageStatus === 'ready');

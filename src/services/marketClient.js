@@ -21,7 +21,7 @@ const ERROR_KINDS_BY_CODE = {
 // A captive portal answers every request with status 200.
 const NO_CONTENT_OPTIONS = { validateStatus: (status) => status === 204 };
 
-/** `kind` is a value of ERROR_KINDS_BY_CODE, or 'connection' if no valid answer arrived. */
+/** `kind` is a value of ERROR_KINDS_BY_CODE, or 'connection' if no valid response arrived. */
 export class MarketError extends Error {
   constructor(kind, options) {
     super(`Market request failed with kind ${kind}`, options);

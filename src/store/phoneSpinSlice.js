@@ -21,7 +21,7 @@ export function createPhoneSpinSlice(store, environment) {
   return {
     ...createSpinSlice(store, environment, {
       source: 'phone',
-      selectWheel: selectCurrentWheel,
+      selectWheelToSpin: selectCurrentWheel,
       getResultChanges,
     }),
     // The ring burst and confetti of the latest result. They outlast the reveal card.

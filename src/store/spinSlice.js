@@ -20,14 +20,14 @@ export const INITIAL_SPIN = { phase: 'idle', restDegrees: 0 };
 export function createSpinSlice(
   { getState, setState },
   { createId, getTimestamp, random },
-  { source, selectWheel, getResultChanges },
+  { source, selectWheelToSpin, getResultChanges },
 ) {
   return {
     spin: INITIAL_SPIN,
 
     startSpin({ startDegrees = getState().spin.restDegrees, direction = CLOCKWISE } = {}) {
       if (selectIsSpinning(getState())) return;
-      const wheel = selectWheel(getState());
+      const wheel = selectWheelToSpin(getState());
       const plan = {
         id: createId(),
         ...planSpin({ optionCount: wheel.options.length, startDegrees, direction, random }),

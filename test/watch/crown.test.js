@@ -5,7 +5,7 @@ jest.useFakeTimers();
 it.each([
   ['one clockwise detent', [1], [[1]]],
   ['a smooth counterclockwise turn', [-0.4, -0.4, -0.4], [[-1]]],
-  ['a brush', [0.3, 0.3], []],
+  ['a rotation below the threshold', [0.3, 0.3], []],
   ['a movement back and forth', [0.8, -0.8, 0.8], []],
 ])('interprets %s', (_description, deltas, expectedCalls) => {
   const onTurn = jest.fn();
@@ -15,7 +15,7 @@ it.each([
   expect(onTurn.mock.calls).toEqual(expectedCalls);
 });
 
-it('does not add up brushes that are a second apart', () => {
+it('does not sum deltas that are a second apart', () => {
   const onTurn = jest.fn();
   const handleRotation = createTurnDetector(onTurn);
 

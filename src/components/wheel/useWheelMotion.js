@@ -22,7 +22,8 @@ const MIN_TICK_INTERVAL_MS = 50;
 
 /**
  * Moves a wheel on the UI thread. It runs `plan` and then calls `onLand(plan.id)`; without a plan
- * it rests at `restDegrees`. `onTick` is called as pegs pass the pointer. Both must be stable.
+ * it rests at `restDegrees`. `onTick` is called as pegs pass the pointer. A new `onLand` restarts
+ * the animation, so it must be stable.
  */
 export function useWheelMotion({ optionCount, plan, restDegrees, onLand, onTick }) {
   const rotationDegrees = useSharedValue(restDegrees);
